@@ -1,0 +1,27 @@
+export const problem = {
+  required: 'This is needed.',
+  text: 'This must be text, in quotes.',
+  tooShort: 'Please use at least {{limit}} characters.',
+  tooLong: 'Please keep this within {{limit}} characters.',
+  lineTooLong: 'Please keep each line within {{limit}} characters.',
+  tooMany: 'There can be {{limit}} at most.',
+  email: 'This doesn’t look like an e-mail address.',
+  phone: 'Enter one phone number as it is dialled, with no letters or extension.',
+  code: 'The code has six digits.',
+  consent: 'Please accept this to continue.',
+  date: 'This isn’t a date. Write it like 2027-03-01.',
+  dateOrder: 'Day and month could be either way round. Write it like 2027-03-01.',
+  time: 'This isn’t a time. Write it like 09:00.',
+  zone: 'This isn’t a time zone. Write it like Asia/Seoul.',
+  weekday: 'Days are numbers, from 1 for Monday to 7 for Sunday.',
+  noDays: 'Choose at least one day.',
+  noTimes: 'Add at least one time.',
+  noMood: 'Choose a mood first.',
+  noCategory: 'Choose a category.',
+  repeatedTime: 'The same time is here twice.',
+  endBeforeStart: 'The end date is before the start date.',
+  closeBeforeOpen: 'Closing must be later than opening.',
+  futureDate: 'That day hasn’t come yet.',
+  entryTooLong:
+    'An entry holds {{limit}} characters, formatting included. Nothing was cut: move some to a second entry.'
+};

@@ -1,0 +1,27 @@
+export const problem = {
+  required: '입력해 주세요.',
+  text: '따옴표로 묶은 글자여야 해요.',
+  tooShort: '{{limit}}자 이상 입력해 주세요.',
+  tooLong: '{{limit}}자 안으로 줄여 주세요.',
+  lineTooLong: '한 줄은 {{limit}}자 안으로 줄여 주세요.',
+  tooMany: '{{limit}}개까지 넣을 수 있어요.',
+  email: '이메일 주소 형식이 아닌 것 같아요.',
+  phone: '글자나 내선 번호 없이, 거는 그대로 전화번호 하나만 입력해 주세요.',
+  code: '인증 번호는 여섯 자리예요.',
+  consent: '계속하려면 동의해 주세요.',
+  date: '날짜가 아니에요. 2027-03-01처럼 적어 주세요.',
+  dateOrder: '월과 일의 순서를 알 수 없어요. 2027-03-01처럼 적어 주세요.',
+  time: '시간이 아니에요. 09:00처럼 적어 주세요.',
+  zone: '시간대가 아니에요. Asia/Seoul처럼 적어 주세요.',
+  weekday: '요일은 월요일 1부터 일요일 7까지의 숫자예요.',
+  noDays: '요일을 하나 이상 골라 주세요.',
+  noTimes: '시간을 하나 이상 넣어 주세요.',
+  noMood: '먼저 기분을 골라 주세요.',
+  noCategory: '분류를 골라 주세요.',
+  repeatedTime: '같은 시간이 두 번 들어 있어요.',
+  endBeforeStart: '종료일이 시작일보다 빨라요.',
+  closeBeforeOpen: '닫는 시간은 여는 시간보다 늦어야 해요.',
+  futureDate: '아직 오지 않은 날짜예요.',
+  entryTooLong:
+    '일기 하나에는 서식을 포함해 {{limit}}자까지 담을 수 있어요. 잘린 내용은 없으니 일부를 새 일기로 옮겨 주세요.'
+};

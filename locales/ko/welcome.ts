@@ -1,0 +1,20 @@
+export const welcome = {
+  tagline: '마음이 쉬어 가는 따뜻한 자리',
+  about: '나만의 일기와 자가검진, 그리고 가까이 있는 우리 동네 센터.',
+  signUp: '계정 만들기',
+  haveAccount: '이미 계정이 있어요',
+  signIn: '로그인',
+  signUpTitle: '편하게 시작해 보세요',
+  signInTitle: '다시 만나 반가워요',
+  acceptsDisclaimer: '이용 전 안내에 동의해요',
+  acceptsPrivacy: '개인정보 안내에 동의해요',
+  read: '보기',
+  readDisclaimer: '이용 전 안내 보기',
+  readPrivacy: '개인정보 안내 보기',
+  forgot: '비밀번호를 잊었어요',
+  resetTitle: '비밀번호 재설정',
+  resetIntro: '이메일을 입력하면 여섯 자리 인증 번호를 보내 드려요.',
+  resetSent: '{{email}} 계정이 있다면 인증 번호를 보냈어요. 10분 동안 쓸 수 있어요.',
+  deleted: '삭제 요청이 접수되었고 이 휴대폰의 정보는 지웠어요. 나머지는 센터가 30일 안에 삭제해요.',
+  sealed: '이 휴대폰에 저장된 기록을 열 수 없게 되었어요. 로그인하면 동기화된 기록을 모두 다시 가져와요.'
+};
