@@ -1,0 +1,12 @@
+export { claimRole, followPreferences, isAccountGone, register, serverTime } from './accounts';
+export { cancelCallback, recordCall, requestCallback } from './callbacks';
+export { findMembers, handOver, setCase } from './cases';
+export { followMessage, markRead, settleThread } from './chat';
+export { confirmEmail, resetPassword, sendConfirmationCode, sendResetCode } from './codes';
+export { completeDeletion, completeDueDeletions, requestDeletion } from './deletion';
+export { exportServerData } from './exporting';
+export { reportPost, reviewPost } from './moderation';
+export { addIssueImage, deleteIssue, saveIssue } from './periodicals';
+export { acceptRules, deletePost, savePost, setBlocked, setCheer } from './posts';
+export { saveSettings } from './settings';
+export { listColleagues, setPosition } from './team';
