@@ -1,0 +1,36 @@
+import { DarkTheme, type Theme } from '@react-navigation/native';
+import { configureFonts, MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+
+import { colors, fonts } from '@/constants/tokens';
+
+export const navigationTheme: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, primary: colors.accent, background: colors.page, card: colors.page, text: colors.ink }
+};
+
+export const materialTheme: MD3Theme = {
+  ...MD3DarkTheme,
+  fonts: configureFonts({ config: { fontFamily: fonts.regular } }),
+  colors: {
+    ...MD3DarkTheme.colors,
+    primary: colors.accent,
+    onPrimary: colors.page,
+    primaryContainer: colors.accent,
+    onPrimaryContainer: colors.page,
+    background: colors.page,
+    onBackground: colors.ink,
+    surface: colors.page,
+    onSurface: colors.ink,
+    surfaceVariant: colors.pressed,
+    onSurfaceVariant: colors.muted,
+    outline: colors.outline,
+    error: colors.danger,
+    backdrop: `${colors.well}cc`,
+    elevation: { ...MD3DarkTheme.colors.elevation, level3: colors.card }
+  }
+};
+
+export const toastLook = {
+  style: { backgroundColor: colors.pressed, borderColor: colors.outline, borderWidth: 1 },
+  titleStyle: { color: colors.ink, fontFamily: fonts.bold }
+};

@@ -1,0 +1,3 @@
+import { LegalText } from '@/components/welcome/LegalText';
+
+export const DisclaimerScreen = () => <LegalText name="disclaimer" />;

@@ -1,0 +1,3 @@
+import { LegalText } from '@/components/welcome/LegalText';
+
+export const PrivacyScreen = () => <LegalText name="privacy" />;

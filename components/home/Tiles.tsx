@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { UnreadBadge } from '@/components/chat/UnreadBadge';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useWords } from '@/hooks/useWords';
+
+import { usePlaces } from './places';
+
+const TABS = ['Diary', 'Checkup', 'Challenge'] as const;
+const SCREENS = ['Periodicals', 'Counseling', 'Medications', 'SafetyPlan'] as const;
+
+export const Tiles = () => {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const tiles = [
+    ...usePlaces(TABS).map((place) => ({ ...place, open: () => navigation.navigate('Tabs', { screen: place.name }) })),
+    ...usePlaces(SCREENS).map((place) => ({ ...place, open: () => navigation.navigate(place.name) }))
+  ];
+
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      {tiles.map(({ name, icon, tone, open }) => (
+        <Card key={name} onPress={open} className="min-w-[47%] grow">
+          <IconTile name={icon} tone={tone} />
+          <Text kind="strong">{t(`places.${name}.title`)}</Text>
+          {name === 'Counseling' && <UnreadBadge />}
+        </Card>
+      ))}
+    </View>
+  );
+};
