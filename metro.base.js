@@ -14,7 +14,6 @@ const configFor = (projectRoot) => {
 
   return withNativeWind(config, {
     input: path.join(__dirname, 'global.css'),
-    configPath: path.join(__dirname, 'tailwind.config.js'),
     inlineRem: 16,
     disableTypeScriptGeneration: true
   });

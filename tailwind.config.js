@@ -5,7 +5,7 @@ const type = (size, line) => [`${size / 16}rem`, `${line / 16}rem`];
 const steps = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10, 12, 14, 16, 20, 24, 32, 40, 48, 56];
 
 module.exports = {
-  content: { relative: true, files: ['./{app,components}/**/*.{ts,tsx}'] },
+  content: [`${__dirname}/{app,components}/**/*.{ts,tsx}`],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {

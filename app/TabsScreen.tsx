@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { TabBar } from '@/components/tabs/TabBar';
 import { useQuestionnaires } from '@/hooks/useCheckups';
+import { useBackgroundRecordLoad } from '@/hooks/useRecords';
 import { useReminderAnswers } from '@/hooks/useReminders';
 import { useProfile } from '@/hooks/useRuntime';
 import { useMailLanguage } from '@/hooks/useSession';
@@ -18,6 +19,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export const TabsScreen = ({ navigation }: ScreenProps<'Tabs'>) => {
   const { role } = useProfile();
+  useBackgroundRecordLoad();
   useMailLanguage();
   // Fetched now, so that the checkups are there offline even if their tab was never opened.
   useQuestionnaires();

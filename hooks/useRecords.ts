@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import type { Kind } from '@/domain/records';
@@ -13,6 +14,12 @@ export const useRecords = <K extends Kind>(kind: K) =>
 
 export const useRecord = <K extends Kind>(kind: K, id = '') =>
   savedFrom(useStore(useAccount().records.state, (state) => (state[kind] as Shelf<K>).get(id)));
+
+/** Loads the remaining records after the first render, so that decrypting them does not delay launch. */
+export const useBackgroundRecordLoad = () => {
+  const { records } = useAccount();
+  useEffect(() => void records.openRest(), [records]);
+};
 
 /** False while older records are still being read, when a total or an empty list could be wrong. */
 export const useAllRead = () => useStore(useAccount().records.state, ({ loaded }) => loaded);

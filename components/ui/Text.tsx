@@ -33,7 +33,7 @@ export const Text = ({ kind = 'body', ink, className, ...props }: TextProps) => 
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
-      className={clsx(size, FACES[use(Typeface)][weight], color, className)}
+      className={clsx('min-w-0', size, FACES[use(Typeface)][weight], color, className)}
       {...props}
     />
   );
