@@ -10,9 +10,11 @@ const MAILBOX = join(__dirname, '../.mail.jsonl');
 
 type CaughtMail = { to: string; subject: string; text: string; encrypted: boolean };
 
+export const clearMailbox = () => writeFileSync(MAILBOX, '');
+
 /** A real SMTP server that delivers nowhere. It prints each mail and keeps it for the tests. */
 export const startMailCatcher = () => {
-  writeFileSync(MAILBOX, '');
+  clearMailbox();
   const server = new SMTPServer({
     authOptional: true,
     disableReverseLookup: true,

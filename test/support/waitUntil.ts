@@ -1,0 +1,17 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const TIMEOUT_MS = 20_000;
+const POLL_INTERVAL_MS = 50;
+
+/** Retries `assertCondition` until it stops throwing. Rethrows its last error after TIMEOUT_MS. */
+export const waitUntil = async (assertCondition) => {
+  const deadline = Date.now() + TIMEOUT_MS;
+  for (;;) {
+    try {
+      return await assertCondition();
+    } catch (error) {
+      if (Date.now() > deadline) throw error;
+      await sleep(POLL_INTERVAL_MS);
+    }
+  }
+};
