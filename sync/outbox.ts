@@ -8,49 +8,67 @@ import { sortedBy } from '@/utils/lists';
 
 import { answered, markAs } from './push';
 
-type Sending = { records: RecordStore; messages: MessageServer; isReady: () => boolean };
+type SenderDependencies = { records: RecordStore; messages: MessageServer; isReady: () => boolean };
 
-export const queueMessage = (records: RecordStore, message: Pick<OutgoingMessage, 'threadId' | 'body'>, now: number) =>
-  records.change('outbox', [newId(now)], (_, id) => {
+const getUnloadedIds = (records: RecordStore) =>
+  records.state
+    .getState()
+    .faults.filter(({ kind }) => kind === 'outbox')
+    .map(({ id }) => id);
+
+/** Retries failed outbox reads, so that no message overtakes one that is only on disk. Rejects with `storageRead`. */
+const loadWholeOutbox = (records: RecordStore) =>
+  records.change('outbox', getUnloadedIds(records), (record) => record && { ...record, state: 'waiting' });
+
+export const queueMessage = async (
+  records: RecordStore,
+  message: Pick<OutgoingMessage, 'threadId' | 'body'>,
+  now: number
+) => {
+  await loadWholeOutbox(records);
+  await records.change('outbox', [newId(now)], (_, id) => {
     const turn = Math.max(0, ...savedOn(records.shelf('outbox')).map((queued) => queued.turn)) + 1;
     return { id, updatedAt: now, state: 'waiting', content: { ...message, turn, writtenAt: now } };
   });
+};
 
-/** Makes the job that sends waiting messages one at a time, in order, and none twice. */
-export const createSender = ({ records, messages, isReady }: Sending) => {
-  // The app may have been killed after the server stored one of these, so the server is asked first.
-  const maybeSent = new Set(records.shelf('outbox').keys());
-  // Firestore keeps trying an unanswered write, so a retry waits on that one and starts no other.
-  const underWay = new Map<string, Promise<void>>();
+/** Returns a job that sends the `waiting` messages sequentially, in `turn` order, each at most once. */
+export const createSender = ({ records, messages, isReady }: SenderDependencies) => {
+  // A previous process may have sent these without receiving the acknowledgement, so the server is queried first.
+  const possiblySentIds = new Set([...records.shelf('outbox').keys(), ...getUnloadedIds(records)]);
+  // Firestore resends an unacknowledged write by itself, so a retry awaits the existing promise.
+  const inFlightById = new Map<string, Promise<void>>();
 
-  const deliver = async (id: string, message: OutgoingMessage) => {
-    if (!maybeSent.has(id) || !(await messages.has(id, message))) {
-      maybeSent.add(id);
+  const deliverMessage = async (id: string, message: OutgoingMessage) => {
+    if (!possiblySentIds.has(id) || !(await messages.has(id, message))) {
+      possiblySentIds.add(id);
       await messages.send(id, message);
     }
     await records.forget('outbox', id);
   };
 
-  const deliverOnce = (id: string, message: OutgoingMessage) => {
-    // Behind any that is still under way, so that a slow message is not overtaken.
+  const getOrStartDelivery = (id: string, message: OutgoingMessage) => {
+    // Awaits earlier deliveries, so that a message that timed out is not overtaken.
     const delivery =
-      underWay.get(id) ??
-      Promise.all(underWay.values())
-        .then(() => deliver(id, message))
-        .finally(() => underWay.delete(id));
-    underWay.set(id, delivery);
+      inFlightById.get(id) ??
+      Promise.all(inFlightById.values())
+        .then(() => deliverMessage(id, message))
+        .finally(() => inFlightById.delete(id));
+    inFlightById.set(id, delivery);
     return delivery;
   };
 
   return async () => {
+    if (records.shelf('outbox').size === 0) return;
+    await loadWholeOutbox(records);
     for (const record of sortedBy(inState(records.shelf('outbox'), 'waiting'), ({ content }) => content?.turn ?? 0)) {
       if (!record.content || !isReady()) return;
       try {
-        await answered(deliverOnce(record.id, record.content));
+        await answered(getOrStartDelivery(record.id, record.content));
       } catch (error) {
-        const silent = underWay.has(record.id) && isReady();
-        const refused = !['unreachable', 'storageWrite'].includes(reasonOf(error));
-        if (!silent && !refused) throw error;
+        const isTimeout = inFlightById.has(record.id) && isReady();
+        const isRejected = !['unreachable', 'storageWrite'].includes(reasonOf(error));
+        if (!isTimeout && !isRejected) throw error;
         await markAs(records, 'outbox', record, 'failed');
       }
     }

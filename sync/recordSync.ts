@@ -67,8 +67,10 @@ export const startRecordSync = (syncing: Syncing) => {
 
   const subscriptions = [
     conditions.subscribe((now, before) => canSync(now) !== canSync(before) && adjust()),
-    records.state.subscribe((now, before) => {
-      for (const chore of chores) void (now.loaded && !before.loaded ? chore.retry() : chore.run());
+    records.state.subscribe((state, previousState) => {
+      if (state.loaded && !previousState.loaded) void retry();
+      // Changes to `faults` are ignored: a job that fails on a read would otherwise restart without its backoff.
+      if (kinds.some((kind) => state[kind] !== previousState[kind])) for (const chore of chores) void chore.run();
     })
   ];
   adjust();
