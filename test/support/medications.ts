@@ -1,7 +1,7 @@
 import { applyInput } from '@/domain/medication';
 import { WEEK } from '@/domain/time';
 
-export const DEFAULT_MEDICATION_INPUT = {
+const DEFAULT_MEDICATION_INPUT = {
   name: 'Sertraline',
   strength: '50 mg',
   dose: '1 tablet',

@@ -1,0 +1,51 @@
+import { dosesOn, statusOf } from '@/domain/doses';
+import { HOUR, SECOND } from '@/domain/time';
+import { logDose } from '@/sync/doseLogging';
+import { doseBookOf } from '@/sync/reminders';
+
+import { buildMedicine, parseLocalTime } from '../support/medications';
+import { SimulatedDevice } from '../support/simulation/SimulatedDevice';
+import { SimulatedServer } from '../support/simulation/SimulatedServer';
+
+let firstDevice, secondDevice;
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: parseLocalTime('2027-01-05T08:00') });
+  const server = new SimulatedServer();
+  firstDevice = new SimulatedDevice(server);
+  secondDevice = new SimulatedDevice(server);
+  await firstDevice.launchApp();
+  await secondDevice.launchApp();
+});
+
+afterEach(() => {
+  firstDevice.killApp();
+  secondDevice.killApp();
+});
+
+test('a dose taken offline replaces “missed” on the other device', async () => {
+  const getStatus = ({ records }) => statusOf(dosesOn(doseBookOf(records), '2027-01-05')[0], Date.now());
+  await firstDevice.records.save('medications', 'medicine', buildMedicine());
+  await jest.advanceTimersByTimeAsync(SECOND);
+  firstDevice.setOnline(false);
+  await logDose(firstDevice.records, 'medicine', '2027-01-05T08:00', 'taken');
+  await jest.advanceTimersByTimeAsync(3 * HOUR);
+  expect(getStatus(secondDevice)).toBe('missed');
+
+  firstDevice.setOnline(true);
+  await jest.advanceTimersByTimeAsync(SECOND);
+  expect([firstDevice, secondDevice].map(getStatus)).toEqual(['taken', 'taken']);
+});
+
+test('diary text that loses a conflict is kept as a draft', async () => {
+  firstDevice.setOnline(false);
+  await firstDevice.records.save('diary', 'entry', { body: 'Earlier text' });
+  await jest.advanceTimersByTimeAsync(SECOND);
+  await secondDevice.records.save('diary', 'entry', { body: 'Later text' });
+  await jest.advanceTimersByTimeAsync(SECOND);
+
+  firstDevice.setOnline(true);
+  await jest.advanceTimersByTimeAsync(SECOND);
+  expect(firstDevice.records.shelf('diary').get('entry').content).toEqual({ body: 'Later text' });
+  expect(Object.values(firstDevice.notes.state.getState())).toContainEqual({ body: 'Earlier text', overruled: true });
+});
