@@ -1,17 +1,24 @@
+import MaterialIcon from '@expo/vector-icons/MaterialCommunityIcons';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, type ProviderProps } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 
+import type { Glyph } from '@/components/ui/Icon';
 import { RuntimeContext } from '@/hooks/useRuntime';
 import type { Runtime } from '@/sync/runtime';
 
 import { Root } from './Root';
 import { materialTheme, toastLook } from './themes';
+
+// Paper's default icon component exposes an unlabeled image to screen readers.
+const PAPER_SETTINGS: ProviderProps['settings'] = {
+  icon: ({ name, size, color }) => <MaterialIcon aria-hidden name={name as Glyph} size={size} color={color} />
+};
 
 type AppProps = { runtime: Runtime };
 
@@ -22,7 +29,7 @@ export const App = ({ runtime }: AppProps) => (
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
-              <PaperProvider theme={materialTheme}>
+              <PaperProvider theme={materialTheme} settings={PAPER_SETTINGS}>
                 <StatusBar style="light" />
                 <Root />
                 <Toaster position="top-center" theme="dark" visibleToasts={1} toastOptions={toastLook} />

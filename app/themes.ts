@@ -1,5 +1,5 @@
 import { DarkTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { colors, fonts } from '@/constants/tokens';
 
@@ -8,11 +8,13 @@ export const navigationTheme: Theme = {
   colors: { ...DarkTheme.colors, primary: colors.accent, background: colors.page, card: colors.page, text: colors.ink }
 };
 
+// Extends DefaultTheme because Paper's Babel plugin cannot rewrite an MD3DarkTheme import, and bundles every component.
 export const materialTheme: MD3Theme = {
-  ...MD3DarkTheme,
+  ...DefaultTheme,
+  dark: true,
   fonts: configureFonts({ config: { fontFamily: fonts.regular } }),
   colors: {
-    ...MD3DarkTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.accent,
     onPrimary: colors.page,
     primaryContainer: colors.accent,
@@ -23,10 +25,12 @@ export const materialTheme: MD3Theme = {
     onSurface: colors.ink,
     surfaceVariant: colors.pressed,
     onSurfaceVariant: colors.muted,
+    onSurfaceDisabled: colors.outline,
     outline: colors.outline,
+    outlineVariant: colors.pressed,
     error: colors.danger,
     backdrop: `${colors.well}cc`,
-    elevation: { ...MD3DarkTheme.colors.elevation, level3: colors.card }
+    elevation: { ...DefaultTheme.colors.elevation, level3: colors.card }
   }
 };
 

@@ -31,7 +31,10 @@ export const DiaryScreen = () => {
             label={t('lookingBack.title')}
             onPress={() => navigation.navigate('LookingBack')}
           />
-          <RoundButton
+          <Button
+            small
+            look="tinted"
+            tone="calm"
             icon="magnify"
             label={t('lookingBack.search')}
             onPress={() => navigation.navigate('DiarySearch')}

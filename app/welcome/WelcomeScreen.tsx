@@ -27,8 +27,19 @@ export const WelcomeScreen = () => {
     </Inline>
   );
 
+  const formButtons = (
+    <>
+      {form !== 'signUp' && (
+        <Button look={form ? 'plain' : 'solid'} label={t('welcome.signUp')} onPress={() => setForm('signUp')} />
+      )}
+      {form !== 'signIn' && (
+        <Button look={form ? 'plain' : 'tinted'} label={t('welcome.haveAccount')} onPress={() => setForm('signIn')} />
+      )}
+    </>
+  );
+
   return (
-    <Page layout="form" header={header}>
+    <Page layout="form" header={header} footer={!form && formButtons}>
       {form ? (
         <Text kind="section">{t(`welcome.${form}Title`)}</Text>
       ) : (
@@ -51,12 +62,7 @@ export const WelcomeScreen = () => {
       {form !== 'signIn' && <Notice text={t('legal.summary')} />}
       {form === 'signUp' && <SignUpForm />}
       {form === 'signIn' && <SignInForm />}
-      {form !== 'signUp' && (
-        <Button look={form ? 'plain' : 'solid'} label={t('welcome.signUp')} onPress={() => setForm('signUp')} />
-      )}
-      {form !== 'signIn' && (
-        <Button look={form ? 'plain' : 'tinted'} label={t('welcome.haveAccount')} onPress={() => setForm('signIn')} />
-      )}
+      {form && formButtons}
     </Page>
   );
 };

@@ -23,7 +23,7 @@ const Day = ({ date }: { date?: DateData }) => {
   const words = useWords();
   const month = use(MonthContext);
   const mean = date && month?.means.get(date.dateString);
-  const cell = 'min-h-12 w-[94%] items-center justify-center rounded-xl';
+  const cell = 'min-h-12 w-[94%] items-center justify-center rounded-xl py-1';
 
   if (!date || !mean)
     return (

@@ -21,13 +21,15 @@ export const Tiles = () => {
   ];
 
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <View className="-m-1.5 flex-row flex-wrap">
       {tiles.map(({ name, icon, tone, open }) => (
-        <Card key={name} onPress={open} className="min-w-[47%] grow">
-          <IconTile name={icon} tone={tone} />
-          <Text kind="strong">{t(`places.${name}.title`)}</Text>
-          {name === 'Counseling' && <UnreadBadge />}
-        </Card>
+        <View key={name} className="min-w-[49.9%] grow p-1.5">
+          <Card onPress={open} className="grow">
+            <IconTile name={icon} tone={tone} />
+            <Text kind="strong">{t(`places.${name}.title`)}</Text>
+            {name === 'Counseling' && <UnreadBadge />}
+          </Card>
+        </View>
       ))}
     </View>
   );

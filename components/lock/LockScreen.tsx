@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { Breathing } from '@/components/help/Breathing';
 import { HelpLines } from '@/components/help/HelpLines';
@@ -35,6 +35,7 @@ export const LockScreen = () => {
   const show = (next: typeof page) => () => setPage(next);
 
   useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       if (page === 'pin') BackHandler.exitApp();
       setPage('pin');

@@ -66,6 +66,8 @@ export const DateField = ({ value, onChange, placeholder = '', latest, ...button
           mode="single"
           locale={language}
           label={button.label}
+          placeholder={button.label}
+          startWeekOnMonday
           saveLabel={t('common.choose')}
           date={value ? new Date(instantOf(value)) : undefined}
           validRange={latest ? { endDate: new Date(instantOf(latest, '23:59')) } : undefined}
@@ -92,6 +94,8 @@ export const TimeField = ({ value, onChange, ...button }: TimeFieldProps) => {
         <TimePickerModal
           visible
           use24HourClock
+          // The analog clock cannot be operated with a screen reader.
+          defaultInputType="keyboard"
           locale={language}
           label={button.label}
           cancelLabel={t('common.cancel')}
