@@ -46,7 +46,7 @@ export const isUnanswered = (thread: Thread) => thread.askedAt > answeredAt(thre
 /** The member's app writes only `askedAt`, which stands in until the server has found the oldest message. */
 export const waitStart = (thread: Thread) => thread.waitingSince || thread.askedAt;
 
-export const lastActivity = (thread: Thread) => Math.max(thread.askedAt, thread.repliedAt);
+const lastActivity = (thread: Thread) => Math.max(thread.askedAt, thread.repliedAt);
 
 export const sortInbox = (threads: Thread[]) => ({
   unanswered: sortedBy(threads.filter(isUnanswered), waitStart),

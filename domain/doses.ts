@@ -2,7 +2,7 @@ import { grouped, sortedBy } from '../utils/lists';
 import { type DoseLog, type Medication, type Regimen, type Slot, slotDate, slotOf, slotTime } from './medication';
 import { addDays, dateAt, datesIn, HOUR, instantOf, type Period, type PlainDate, weekdayOf } from './time';
 
-export const MISSED_AFTER = 2 * HOUR;
+const MISSED_AFTER = 2 * HOUR;
 
 export type Medicine = Medication & { id: string };
 export type Dose = { id: string; medicine: Medicine; regimen: Regimen; slot: Slot; log?: DoseLog };

@@ -27,7 +27,7 @@ export const instantOf = (date: PlainDate, time: ClockTime = '00:00') => dayjs(`
 export const addDays = (date: PlainDate, days: number): PlainDate =>
   new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10);
 
-export const daysBetween = (from: PlainDate, to: PlainDate) => (Date.parse(to) - Date.parse(from)) / DAY;
+const daysBetween = (from: PlainDate, to: PlainDate) => (Date.parse(to) - Date.parse(from)) / DAY;
 
 export const weekdayOf = (date: PlainDate) => new Date(date).getUTCDay() || 7;
 

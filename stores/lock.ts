@@ -6,8 +6,6 @@ import { createTurns } from '@/utils/async';
 
 export const LOCK_KEY = 'lock';
 
-export type Lock = Awaited<ReturnType<typeof openLock>>;
-
 /** The app lock. If a PIN is set, it starts locked. */
 export const openLock = async (keyStore: KeyStore) => {
   const stored = JSON.parse((await keyStore.get(LOCK_KEY)) ?? 'null') as LockSettings | null;

@@ -8,7 +8,7 @@ import { chunks } from '@/utils/lists';
 import type { Fault, Vault } from './vault';
 
 export type Shelf<K extends Kind = Kind> = ReadonlyMap<string, StoredRecord<K>>;
-export type RecordFault = { kind: Kind; id: string; fault: Fault };
+type RecordFault = { kind: Kind; id: string; fault: Fault };
 
 export type RecordsState = { [K in Kind]: Shelf<K> } & {
   /** False while older records are still being read behind the first screen. */

@@ -6,7 +6,7 @@ import type { Center } from '@/domain/center';
 import type { Picture } from '@/domain/periodical';
 import type { Reminder } from '@/domain/reminders';
 
-export type Stop = () => void;
+type Stop = () => void;
 
 /** The part of AsyncStorage that the app uses. */
 export type KeyValueStorage = {
