@@ -11,7 +11,9 @@ export type DiaryEntry = { date: PlainDate; mood: Mood; body: string; createdAt:
 
 export type DiaryDraft = Pick<DiaryEntry, 'date' | 'body'> & {
   mood: Mood | null;
-  /** These words lost to a later edit from another device. */
+  /** The entry's body when this draft was started, for detecting an edit from another device. */
+  baseBody?: string;
+  /** True if this draft holds the text that lost a conflict between two devices. */
   overruled?: boolean;
 };
 

@@ -1,8 +1,9 @@
 import { useRef, useState } from 'react';
 
-import { DIARY_DRAFTS, type DiaryDraft, draftProblem, wordsOf } from '@/domain/diary';
+import { DIARY_DRAFTS, type DiaryDraft, type DiaryEntry, draftProblem, wordsOf } from '@/domain/diary';
 import { safeHtml } from '@/domain/richText';
 import { tidy } from '@/domain/text';
+import { saveConflictDraft } from '@/sync/conflictDrafts';
 import type { RichEditorHandle } from '@/types/services';
 
 import { useAction } from './useAction';
@@ -19,7 +20,7 @@ const asStored = (html: string) => {
 
 export const useDiaryEditor = (id: string, onClose: () => void) => {
   const words = useWords();
-  const { records } = useAccount();
+  const { records, notes } = useAccount();
   const today = useToday();
   const entry = useRecord('diary', id);
   const draft = useDraft<DiaryDraft>(DIARY_DRAFTS + id);
@@ -31,7 +32,7 @@ export const useDiaryEditor = (id: string, onClose: () => void) => {
     mood: entry?.mood ?? null,
     body: asStored(entry?.body ?? '')
   }));
-  const [values, setValues] = useState<DiaryDraft>(draft.found ?? original);
+  const [values, setValues] = useState<DiaryDraft>(draft.found ?? { ...original, baseBody: entry?.body });
   const [initialHtml] = useState(() => safeHtml(values.body));
   const [tried, setTried] = useState(false);
   const [failure, setFailure] = useState<unknown>();
@@ -51,15 +52,20 @@ export const useDiaryEditor = (id: string, onClose: () => void) => {
 
   const latestDate = original.date > today ? original.date : today;
 
+  const saveEntry = async (content: DiaryEntry) => {
+    const storedRecord = records.shelf('diary').get(id);
+    const isEditedElsewhere = storedRecord && storedRecord.content?.body !== values.baseBody;
+    if (isEditedElsewhere) await saveConflictDraft(notes, storedRecord, content);
+    await records.save('diary', id, content);
+  };
+
   const save = useAction(async () => {
     setTried(true);
     const typed = await editorRef.current?.read().catch(() => undefined);
     const next = { ...values, body: asStored(typed ?? values.body) };
     const { date, mood, body } = next;
     if (mood === null || draftProblem(next, latestDate)) return void change(next);
-    await records
-      .save('diary', id, { date, mood, body, createdAt: entry?.createdAt ?? Date.now() })
-      .then(leave, setFailure);
+    await saveEntry({ date, mood, body, createdAt: entry?.createdAt ?? Date.now() }).then(leave, setFailure);
   });
 
   const problem = draftProblem(values, latestDate);

@@ -14,6 +14,7 @@ import { inState } from '@/stores/recordViews';
 import { within } from '@/utils/async';
 import { chunks } from '@/utils/lists';
 
+import { preserveConcurrentEdit } from './conflictDrafts';
 import { mergeVersions, type Stores } from './merge';
 
 const AT_ONCE = 50;
@@ -39,25 +40,34 @@ const pushOne = async (pushing: Pushing, kind: SyncedKind, record: StoredRecord)
   return markAs(records, kind, record, 'failed');
 };
 
-/** Sends every waiting record once. */
-export const pushWaiting = async (pushing: Pushing) => {
-  const { records, server, now, isReady } = pushing;
+/** Converts the `updatedAt` of each record in `edits` from the device clock to the server clock. */
+const assignServerTimestamps = async (
+  { records, notes, server, now }: Pushing,
+  kind: SyncedKind,
+  edits: StoredRecord[]
+) => {
+  const clock = { server: await answered(server.now()), phone: now() };
+  if (kind === 'diary')
+    for (const record of edits)
+      await answered(preserveConcurrentEdit(notes, server, record, onServerClock(record, clock).updatedAt));
 
+  // Persisted before the upload, so that a resend after a lost acknowledgement has the same timestamp.
+  const ids = edits.map(({ id }) => id);
+  await records.change(kind, ids, (record) =>
+    record && edits.includes(record) ? onServerClock(record, clock) : record
+  );
+};
+
+/** Uploads each record in the `waiting` state once. */
+export const pushWaitingRecords = async (pushing: Pushing) => {
   for (const kind of syncedKinds) {
-    const waiting = (stamped: boolean) =>
-      inState(records.shelf(kind), 'waiting').filter(({ editedFrom }) => (editedFrom === undefined) === stamped);
+    const getWaitingRecords = () => inState(pushing.records.shelf(kind), 'waiting');
 
-    const unstamped = new Set(waiting(false));
-    if (unstamped.size > 0) {
-      const clock = { server: await answered(server.now()), phone: now() };
-      const ids = [...unstamped].map(({ id }) => id);
-      // Stored before it is sent, so that a repeat after a lost answer carries the same stamp.
-      await records.change(kind, ids, (record) =>
-        record && unstamped.has(record) ? onServerClock(record, clock) : record
-      );
-    }
+    const unstampedRecords = getWaitingRecords().filter(({ editedFrom }) => editedFrom !== undefined);
+    if (unstampedRecords.length > 0) await assignServerTimestamps(pushing, kind, unstampedRecords);
 
-    for (const batch of chunks(waiting(true), AT_ONCE))
-      if (isReady()) await Promise.all(batch.map((record) => pushOne(pushing, kind, record)));
+    const stampedRecords = getWaitingRecords().filter(({ editedFrom }) => editedFrom === undefined);
+    for (const batch of chunks(stampedRecords, AT_ONCE))
+      if (pushing.isReady()) await Promise.all(batch.map((record) => pushOne(pushing, kind, record)));
   }
 };

@@ -10,7 +10,7 @@ import { createChore } from '@/utils/async';
 import { mergeVersions, type Stores } from './merge';
 import { createSender } from './outbox';
 import { followChanges } from './pull';
-import { answered, pushWaiting } from './push';
+import { answered, pushWaitingRecords } from './push';
 
 const RESTORED = 'restored';
 
@@ -54,7 +54,7 @@ export const startRecordSync = (syncing: Syncing) => {
     return { ...chore, retry };
   };
   const chores = [
-    sending(syncedKinds, () => pushWaiting({ ...syncing, isReady })),
+    sending(syncedKinds, () => pushWaitingRecords({ ...syncing, isReady })),
     sending(['outbox'], createSender({ ...syncing, isReady }))
   ];
   const retry = async () => void (await Promise.all(chores.map((chore) => chore.retry())));

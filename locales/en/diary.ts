@@ -25,7 +25,7 @@ export const diary = {
   moodOnly: 'Just a mood',
   draft: 'Draft',
   noWordsYet: 'No words yet',
-  overruled: 'This entry was changed later on another device. Your words from this phone are kept here.',
+  overruled: 'This entry was changed on two devices. The earlier words are kept here.',
   delete: 'Delete entry',
   deleted: 'Entry deleted.',
   askDelete: {

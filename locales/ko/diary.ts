@@ -25,7 +25,7 @@ export const diary = {
   moodOnly: '기분만 기록',
   draft: '쓰던 글',
   noWordsYet: '아직 내용이 없어요',
-  overruled: '다른 기기에서 이 일기를 나중에 바꿨어요. 이 휴대폰에서 쓴 글은 여기에 남겨 두었어요.',
+  overruled: '이 일기를 두 기기에서 바꿨어요. 먼저 쓴 글은 여기에 남겨 두었어요.',
   delete: '일기 삭제',
   deleted: '일기를 삭제했어요.',
   askDelete: {

@@ -37,15 +37,41 @@ test('a dose taken offline replaces “missed” on the other device', async () 
   expect([firstDevice, secondDevice].map(getStatus)).toEqual(['taken', 'taken']);
 });
 
-test('diary text that loses a conflict is kept as a draft', async () => {
-  firstDevice.setOnline(false);
-  await firstDevice.records.save('diary', 'entry', { body: 'Earlier text' });
-  await jest.advanceTimersByTimeAsync(SECOND);
-  await secondDevice.records.save('diary', 'entry', { body: 'Later text' });
-  await jest.advanceTimersByTimeAsync(SECOND);
+describe('two edits of one diary entry', () => {
+  const saveText = async ({ records }, body) => {
+    await records.save('diary', 'entry', { body });
+    await jest.advanceTimersByTimeAsync(SECOND);
+  };
+  const reconnectFirstDevice = async () => {
+    firstDevice.setOnline(true);
+    await jest.advanceTimersByTimeAsync(SECOND);
+  };
+  const getFirstDeviceTexts = () => ({
+    entry: firstDevice.records.shelf('diary').get('entry').content.body,
+    drafts: Object.values(firstDevice.notes.state.getState()).flatMap((note) => (note.overruled ? note.body : []))
+  });
 
-  firstDevice.setOnline(true);
-  await jest.advanceTimersByTimeAsync(SECOND);
-  expect(firstDevice.records.shelf('diary').get('entry').content).toEqual({ body: 'Later text' });
-  expect(Object.values(firstDevice.notes.state.getState())).toContainEqual({ body: 'Earlier text', overruled: true });
+  beforeEach(() => saveText(firstDevice, 'Original'));
+
+  test('an earlier offline edit loses and is kept as a draft', async () => {
+    firstDevice.setOnline(false);
+    await saveText(firstDevice, 'Earlier');
+    await saveText(secondDevice, 'Later');
+    await reconnectFirstDevice();
+    expect(getFirstDeviceTexts()).toEqual({ entry: 'Later', drafts: ['Earlier'] });
+  });
+
+  test('a later offline edit wins and keeps the text that it replaces as a draft', async () => {
+    firstDevice.setOnline(false);
+    await saveText(secondDevice, 'Earlier');
+    await saveText(firstDevice, 'Later');
+    await reconnectFirstDevice();
+    expect(getFirstDeviceTexts()).toEqual({ entry: 'Later', drafts: ['Earlier'] });
+  });
+
+  test('sequential edits create no draft', async () => {
+    await saveText(secondDevice, 'Earlier');
+    await saveText(firstDevice, 'Later');
+    expect(getFirstDeviceTexts()).toEqual({ entry: 'Later', drafts: [] });
+  });
 });

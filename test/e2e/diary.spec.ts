@@ -66,6 +66,23 @@ test('a draft is restored after the app is killed', async ({ createDevice }) => 
   await expect(device.getField('Your words')).toHaveText('Unsaved text');
 });
 
+test('saving a draft over a newer edit from another device keeps the replaced text as a draft', async ({
+  createDevice
+}) => {
+  const user = await createResident();
+  const entry = { date: '2027-01-01', mood: 3, body: 'Original text', createdAt: 1 };
+  await makeRecords(user, 'diary', [['entry', entry]]);
+  const device = await createDevice(user);
+  await device.openScreen('Diary', /Original text/);
+  await device.fillFields({ 'Your words': 'Local edit' });
+  await device.navigateBack();
+  await makeRecords(user, 'diary', [['entry', { ...entry, body: 'Remote edit' }]]);
+
+  await device.tapButtons(/Remote edit/, 'Save');
+  await expect(device.getButton(/Okay Local edit/)).toBeVisible();
+  await expect(device.getButton(/^Draft.*Remote edit/)).toBeVisible();
+});
+
 test('20,001 characters show an error and are not truncated', async ({ createDevice }) => {
   const device = await createDevice(await createResident());
   const text = '가'.repeat(20_001);
