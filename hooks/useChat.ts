@@ -13,7 +13,7 @@ import { useAction, useCall } from './useAction';
 import { useLive, useLivePages } from './useLive';
 import { useLocked } from './useLock';
 import { useDraft } from './useNotes';
-import { useRecords } from './useRecords';
+import { usePendingMessages } from './usePendingMessages';
 import { useAccount, useForeground, useOnline, useProfile, useServices } from './useRuntime';
 import { useWords } from './useWords';
 
@@ -53,13 +53,13 @@ export const useConversation = (memberId: string) => {
     keep,
     pageSize: 30
   });
-  const outbox = useRecords('outbox');
+  const pendingMessages = usePendingMessages(memberId, remote.data);
   useReadReceipt(memberId, remote.data?.find(({ fromMember, readAt }) => fromMember !== asMember && !readAt)?.clientId);
 
-  const bubbles = useMemo(() => {
-    const queued = outbox.filter(({ threadId }) => threadId === memberId);
-    return conversation(remote.data ?? [], queued, asMember);
-  }, [remote.data, outbox, memberId, asMember]);
+  const bubbles = useMemo(
+    () => conversation(remote.data ?? [], pendingMessages, asMember),
+    [remote.data, pendingMessages, asMember]
+  );
 
   return {
     remote,
@@ -79,8 +79,9 @@ export const useComposer = (threadId: string) => {
     setText(next);
     draft.keep(next || undefined);
   };
-  const send = useAction((body: string) => queueMessage(records, { threadId, body }, Date.now()), {
-    onDone: () => change('')
+  const send = useAction((sentText: string) => queueMessage(records, { threadId, body: tidy(sentText) }, Date.now()), {
+    // Removes only `sentText`, so that characters typed during the storage write are kept.
+    onDone: (_, sentText) => change(text.replace(sentText, ''))
   });
   const tooLong = lengthOf(text) > limits.message;
 
@@ -88,6 +89,6 @@ export const useComposer = (threadId: string) => {
     text,
     change,
     error: tooLong ? words.problem(problem('tooLong', limits.message)) : undefined,
-    send: tidy(text) && !tooLong ? () => send.run(tidy(text)) : undefined
+    send: tidy(text) && !tooLong ? () => send.run(text) : undefined
   };
 };

@@ -4,6 +4,7 @@ import { makeMessage } from '@/dev/sample/making';
 import { HOUR } from '@/domain/time';
 
 import { test } from '../support/browserTest';
+import { findStorageKeys } from '../support/deviceStorage';
 import { runWithoutTriggers } from '../support/emulators';
 import { sendMessage } from '../support/flows';
 import { createCase, createCounselor, createResident } from '../support/users';
@@ -44,6 +45,32 @@ test('check 7: a message appears in the staff inbox within 3 seconds', async ({ 
 
   await sendMessage(memberDevice, 'hello');
   await staffDevice.expectText('hello', 3000);
+});
+
+test('a message stays on screen between leaving the outbox and arriving from the listener', async ({
+  createDevice
+}) => {
+  const { member } = await createCase();
+  const device = await createDevice(member);
+  await device.page.addInitScript(() => {
+    const originalFetch = window.fetch;
+    window.fetch = async (...args) => {
+      const response = await originalFetch(...args);
+      if (!response.url.includes('/Listen/channel')) return response;
+      const filter = new TransformStream({
+        transform: (chunk, controller) => window.dropSnapshots || controller.enqueue(chunk)
+      });
+      return new Response(response.body.pipeThrough(filter), response);
+    };
+  });
+  await device.launchApp();
+  await device.openScreen('More', 'Counseling', 'Chat');
+  await device.expectText('No messages yet');
+  await device.page.evaluate('window.dropSnapshots = true');
+
+  await sendMessage(device, 'hello');
+  await expect.poll(() => findStorageKeys(device, '/outbox/')).toEqual([]);
+  await device.expectText('hello');
 });
 
 test('opening a thread marks the member’s message as read', async ({ createDevice }) => {
