@@ -15,7 +15,7 @@ export const useWords = () => {
   const { t, i18n } = useTranslation();
   const language = i18n.language as Language;
 
-  const date = (when: PlainDate | number, style: 'long' | 'short' | 'dated' | 'month' = 'dated') =>
+  const date = (when: PlainDate | number, style: 'long' | 'short' | 'dated' | 'dayCell' | 'month' = 'dated') =>
     dayjs(when)
       .locale(language)
       .format(t(`dates.${style}`));

@@ -36,7 +36,7 @@ const Day = ({ date }: { date?: DateData }) => {
   return (
     <Pressable
       role="button"
-      aria-label={`${words.date(date.dateString)}: ${words.t(`diary.moods.${mood}`)}`}
+      aria-label={`${words.date(date.dateString, 'dayCell')}: ${words.t(`diary.moods.${mood}`)}`}
       onPress={() => month?.onChoose(date.dateString)}
       className={clsx(
         cell,

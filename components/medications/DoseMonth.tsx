@@ -39,7 +39,7 @@ export const DoseMonth = ({ doses, period, now, chosen, onChoose }: DoseMonthPro
               key={date}
               role="radio"
               aria-checked={date === chosen}
-              aria-label={`${words.date(date)}: ${words.t('medications.taken', count)}`}
+              aria-label={`${words.date(date, 'dayCell')}: ${words.t('medications.taken', count)}`}
               onPress={() => onChoose(date)}
               className={clsx(
                 'min-h-12 w-[16.6%] items-center rounded-xl border py-1 active:bg-pressed',

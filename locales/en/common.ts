@@ -53,6 +53,7 @@ export const dates = {
   long: 'dddd, MMMM D',
   short: 'ddd, MMM D',
   dated: 'MMM D, YYYY',
+  dayCell: 'MMM D, YYYY',
   month: 'MMMM YYYY',
   today: 'Today',
   yesterday: 'Yesterday',

@@ -53,6 +53,8 @@ export const dates = {
   long: 'M월 D일 dddd',
   short: 'M월 D일 (ddd)',
   dated: 'YYYY년 M월 D일',
+  // Voice control matches the visible day number as a separate word.
+  dayCell: 'YYYY. M. D.',
   month: 'YYYY년 M월',
   today: '오늘',
   yesterday: '어제',

@@ -1,6 +1,7 @@
 import { makeSampleCenter } from '@/dev/sample/sampleCenter';
 import { DAY } from '@/domain/time';
 import { deletionRequests, threads, users } from '@/functions/lib/db';
+import { ko } from '@/locales/ko';
 
 import { test } from '../support/browserTest';
 import { answerCheckup, enableLock } from '../support/flows';
@@ -69,6 +70,26 @@ test('accessibility: populated screens of a case member', async ({ createDevice 
   const device = await createDevice(member);
   await device.expectText('Latest checkup');
   await auditScreens(device, 'member', { ...RESIDENT_SCREEN_PATHS, ...MEMBER_SCREEN_PATHS });
+});
+
+test('accessibility: Korean screens', async ({ createDevice }) => {
+  const { member } = await makeSampleCenter();
+  const device = await createDevice(member);
+  await device.openScreen('More', 'Account');
+  await device.selectRadio('한국어');
+  await auditScreens(device, 'korean', {
+    home: [ko.tabs.Home],
+    help: [ko.tabs.Home, ko.help.title],
+    result: [ko.tabs.Home, ko.home.latestCheckup],
+    diary: [ko.tabs.Diary],
+    lookingBack: [ko.tabs.Diary, ko.lookingBack.title],
+    question: [ko.tabs.Checkup, '우울'],
+    challenge: [ko.tabs.Challenge],
+    counseling: [ko.tabs.More, ko.places.Counseling.title],
+    medications: [ko.tabs.More, ko.places.Medications.title],
+    doseHistory: [ko.tabs.More, ko.places.Medications.title, ko.medications.history],
+    summary: [ko.tabs.More, ko.places.Summary.title]
+  });
 });
 
 test('accessibility: read-only screens of a former member', async ({ createDevice }) => {

@@ -5,6 +5,7 @@ import { type BrowserContext, expect, type Page } from '@playwright/test';
 import { HOST, ports } from '@/dev/project';
 
 const APP_URL = `http://${HOST}:${ports.app}`;
+const BACK_BUTTON_NAME = /^(Go back|뒤로 가기)$/;
 const EXPORT_DIRECTORY = join(__dirname, '../../dev/dist');
 
 const serveFromDisk = (route) => {
@@ -96,12 +97,12 @@ export class Device {
   }
 
   async navigateBack() {
-    await this.tapButtons('Go back');
+    await this.tapButtons(BACK_BUTTON_NAME);
   }
 
   /** Pops to the tab navigator, selects `tabName`, then taps `buttonNames` in order. */
   async openScreen(tabName, ...buttonNames) {
-    while (await this.getButton('Go back').isVisible()) await this.navigateBack();
+    while (await this.getButton(BACK_BUTTON_NAME).isVisible()) await this.navigateBack();
     await this.page.getByRole('tab', { name: tabName }).click();
     await this.tapButtons(...buttonNames);
   }

@@ -35,6 +35,8 @@ export const auditScreen = async (device: Device, screenName: string) => {
   const { page } = device;
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   await page.waitForFunction(() => document.getAnimations().every(({ playState }) => playState !== 'running'));
+  // react-native-web assigns a modal its role only after the opening animation has ended.
+  await expect(page.locator('[aria-modal=true]:not([role=dialog])')).toHaveCount(0);
   expect.soft(await findAxeViolations(device), `axe violations on ${screenName}`).toEqual([]);
 
   for (const [modeName, { fontSize, ...viewport }] of Object.entries(DISPLAY_MODES)) {
