@@ -2,7 +2,7 @@ import { array, object } from 'yup';
 
 import type { HoldCause } from './challenge';
 import { optionalText, problem } from './fields';
-import { fold } from './text';
+import { normalizeForSearch } from './text';
 
 export const heldWordsSchema = object({
   words: array(optionalText(Infinity))
@@ -25,8 +25,8 @@ const hasWord = (text: string, word: string) => {
 
 /** Why a post should wait for a person to read it, if it should. */
 export const holdCause = (post: string, heldWords: string[]): HoldCause | null => {
-  const text = fold(post);
-  if (heldWords.map(fold).some((word) => word && hasWord(text, word))) return 'word';
+  const text = normalizeForSearch(post);
+  if (heldWords.map(normalizeForSearch).some((word) => word && hasWord(text, word))) return 'word';
   if (LINK.test(text)) return 'link';
   return DIGIT_RUN.test(text.replace(DATE_OR_RANGE, '')) ? 'phone' : null;
 };

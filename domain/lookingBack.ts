@@ -1,6 +1,6 @@
 import { chunks, grouped, sum } from '../utils/lists';
 import { type DiaryEntry, type Mood, wordsOf } from './diary';
-import { fold } from './text';
+import { normalizeForSearch } from './text';
 import { datesIn, isWithin, type Period } from './time';
 
 // An entry is folded once and not on every keystroke. An edit makes a new object, so nothing here goes stale.
@@ -8,14 +8,14 @@ const searchable = new WeakMap<DiaryEntry, string>();
 
 const textOf = (entry: DiaryEntry) => {
   let text = searchable.get(entry);
-  if (text === undefined) searchable.set(entry, (text = fold(wordsOf(entry.body))));
+  if (text === undefined) searchable.set(entry, (text = normalizeForSearch(wordsOf(entry.body))));
   return text;
 };
 
 /** The entries that hold every word of the query. */
 export const searchEntries = <Entry extends DiaryEntry>(entries: Entry[], query: string, mood: Mood | null) => {
   // A last lone consonant is a Hangul syllable that is still being typed.
-  const words = fold(query)
+  const words = normalizeForSearch(query)
     .replace(/([가-힣])[\u1100-\u1112]$/, '$1')
     .split(' ')
     .filter(Boolean);

@@ -1,5 +1,5 @@
 import type { Profile } from './account';
-import { fold } from './text';
+import { normalizeForSearch } from './text';
 
 /** All that staff may know of an account. Never its alias, blocks or bar. */
 export type Member = Pick<Profile, 'id' | 'displayName' | 'email' | 'role' | 'manager' | 'assignedCounselorId'> & {
@@ -21,11 +21,11 @@ export type MemberPage = { members: Member[]; next: MemberCursor | null };
 
 const LONGEST_TERM = 40;
 
-export const searchTerm = (text: string) => [...fold(text)].slice(0, LONGEST_TERM).join('').trim();
+export const searchTerm = (text: string) => [...normalizeForSearch(text)].slice(0, LONGEST_TERM).join('').trim();
 
 /** Firestore can't search inside text, so an account lists every beginning of its address and of each name. */
 export const searchTerms = ({ displayName, email }: Pick<Profile, 'displayName' | 'email'>) => {
-  const name = [...fold(displayName)];
+  const name = [...normalizeForSearch(displayName)];
   // A Korean given name follows the family name with no space.
   const starts = name.flatMap((letter, index) =>
     index === 0 || /[ -]/.test(name[index - 1] ?? '') || /[가-힣]/.test(letter) ? [name.slice(index)] : []

@@ -14,12 +14,17 @@ export const excerpt = (text: string, limit: number) => {
   return characters.length > limit ? `${characters.slice(0, limit - 1).join('')}…` : characters.join('');
 };
 
-/** Text as it is compared: no case, accents or repeated spaces, and Hangul in whole syllables. */
-export const fold = (text: string) =>
+const removeDiacritics = (text: string) =>
   text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]|[\u200b-\u200d]/g, '')
-    .normalize('NFC')
+    .normalize('NFC');
+
+/** Lowercases `text`, removes diacritics, collapses whitespace and composes Hangul jamo into syllables. */
+export const normalizeForSearch = (text: string) =>
+  text
+    // ASCII and Hangul syllables are already normalized, and `normalize` dominates the cost of a diary search.
+    .replace(/[^\n -~가-힣]+/g, removeDiacritics)
     .toLowerCase()
-    .replace(/\s+/g, ' ')
+    .replace(/\s{2,}|[^\S ]/g, ' ')
     .trim();

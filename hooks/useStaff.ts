@@ -3,7 +3,7 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 import type { Call } from '@/api/call';
 import * as api from '@/api/staff';
 import type { Colleague, Member, MemberCursor } from '@/domain/staff';
-import { fold } from '@/domain/text';
+import { normalizeForSearch } from '@/domain/text';
 import { pause } from '@/utils/async';
 import { sayDone, sayNote } from '@/utils/toast';
 
@@ -16,7 +16,7 @@ const TYPING_PAUSE = 200;
 
 export const useMemberSearch = (typed: string): Paged<Member> => {
   const find = useServer(api.findMembers);
-  const text = fold(typed);
+  const text = normalizeForSearch(typed);
   const { data, error, refetch, hasNextPage, fetchNextPage, isFetching } = useInfiniteQuery({
     queryKey: ['people', 'search', text],
     queryFn: async ({ pageParam, signal }) => {
