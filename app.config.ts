@@ -26,7 +26,9 @@ const config: ExpoConfig = {
     // A restored backup could not be read anyway: its key never leaves the phone that made it.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: colors.page },
-    permissions: ['android.permission.SCHEDULE_EXACT_ALARM']
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // Declared by dependencies for screenshot detection and debug overlays, which the app does not use.
+    blockedPermissions: ['android.permission.READ_MEDIA_IMAGES', 'android.permission.SYSTEM_ALERT_WINDOW']
   },
   plugins: [
     'expo-font',
