@@ -13,7 +13,8 @@ const readJson = (path: string): unknown => {
     if (statSync(path).size > LARGEST) throw new Error(`It is larger than ${LARGEST / 1000} kB.`);
     return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(path)));
   } catch (cause) {
-    throw new Error(`${path} can't be read as JSON saved in UTF-8: ${(cause as Error).message}`, { cause });
+    const causeText = (cause as Error).message.replace(/\s+/g, ' ');
+    throw new Error(`${path} can't be read as JSON saved in UTF-8: ${causeText}`, { cause });
   }
 };
 

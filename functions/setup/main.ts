@@ -1,5 +1,7 @@
 import { parseArgs } from 'node:util';
 
+import { sortedBy } from '@/utils/lists';
+
 import { builtInQuestionnaires } from './builtIn';
 import { readQuestionnaireFile, readSettingsFile } from './files';
 
@@ -9,7 +11,11 @@ const USAGE = `Loads a center's settings and checkups into its Firebase project.
   npm run center:setup -- --check [--settings FILE] [--questionnaire FILE]...   prints what it read, loads nothing
   npm run -s center:setup -- --template TYPE                                    prints a built-in checkup to start from`;
 
-const print = (value: unknown) => console.log(JSON.stringify(value, null, 2));
+/** A `JSON.stringify` replacer that makes the `--check` output independent of the input's key order. */
+const sortKeys = (_key: string, value: unknown) =>
+  value && typeof value === 'object' && !Array.isArray(value)
+    ? Object.fromEntries(sortedBy(Object.entries(value), ([key]) => key))
+    : value;
 
 const main = async () => {
   const { values } = parseArgs({
@@ -28,12 +34,12 @@ const main = async () => {
   if (values.template) {
     const template = builtInQuestionnaires.find(({ type }) => type === values.template?.toLowerCase());
     if (!template) throw new Error(`The types are ${builtInQuestionnaires.map(({ type }) => type).join(', ')}.`);
-    return print({ ...template, official: true });
+    return console.log(JSON.stringify({ ...template, official: true }, null, 2));
   }
 
   const settings = values.settings === undefined ? undefined : readSettingsFile(values.settings);
   const editions = values.questionnaire.map(readQuestionnaireFile);
-  if (values.check) return print({ settings, questionnaires: editions });
+  if (values.check) return console.log(JSON.stringify({ settings, questionnaires: editions }, sortKeys, 2));
   if (!values.project) throw new Error(USAGE);
 
   // The Admin SDK reads its project as it loads.
