@@ -3,14 +3,16 @@ import { type DiaryEntry, type Mood, wordsOf } from './diary';
 import { normalizeForSearch } from './text';
 import { datesIn, isWithin, type Period } from './time';
 
-// An entry is folded once and not on every keystroke. An edit makes a new object, so nothing here goes stale.
-const searchable = new WeakMap<DiaryEntry, string>();
+// Keyed by entry object. An edit creates a new object, so no cached value becomes stale.
+const searchTextCache = new WeakMap<DiaryEntry, string>();
 
-const textOf = (entry: DiaryEntry) => {
-  let text = searchable.get(entry);
-  if (text === undefined) searchable.set(entry, (text = normalizeForSearch(wordsOf(entry.body))));
+const getSearchText = (entry: DiaryEntry) => {
+  let text = searchTextCache.get(entry);
+  if (text === undefined) searchTextCache.set(entry, (text = normalizeForSearch(wordsOf(entry.body))));
   return text;
 };
+
+export const warmSearchCache = (entries: DiaryEntry[]) => entries.forEach(getSearchText);
 
 /** The entries that hold every word of the query. */
 export const searchEntries = <Entry extends DiaryEntry>(entries: Entry[], query: string, mood: Mood | null) => {
@@ -20,7 +22,7 @@ export const searchEntries = <Entry extends DiaryEntry>(entries: Entry[], query:
     .split(' ')
     .filter(Boolean);
   return entries.filter(
-    (entry) => (mood === null || entry.mood === mood) && words.every((word) => textOf(entry).includes(word))
+    (entry) => (mood === null || entry.mood === mood) && words.every((word) => getSearchText(entry).includes(word))
   );
 };
 

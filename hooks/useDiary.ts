@@ -1,9 +1,9 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { DIARY_DRAFTS, type DiaryDraft, type Mood, newestFirst } from '@/domain/diary';
-import { searchEntries } from '@/domain/lookingBack';
+import { searchEntries, warmSearchCache } from '@/domain/lookingBack';
 import { newId } from '@/domain/records';
 import { dateAt } from '@/domain/time';
 
@@ -30,8 +30,15 @@ export const useDiaryDraft = (id: string) => useNote<DiaryDraft>(DIARY_DRAFTS + 
 
 export const useEntrySearch = (query: string, mood: Mood | null) => {
   const entries = useEntries();
-  const typed = useDeferredValue(query);
-  return useMemo(() => searchEntries(entries, typed, mood), [entries, typed, mood]);
+  const deferredQuery = useDeferredValue(query);
+
+  useEffect(() => {
+    // Runs after the screen has rendered and before the first keystroke.
+    const timer = setTimeout(() => warmSearchCache(entries));
+    return () => clearTimeout(timer);
+  }, [entries]);
+
+  return useMemo(() => searchEntries(entries, deferredQuery, mood), [entries, deferredQuery, mood]);
 };
 
 /** One tap saves today's mood. Tapping another corrects that entry, unless words were added to it. */

@@ -1,4 +1,10 @@
-import { FieldValue, type Query, type QueryDocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
+import {
+  type DocumentReference,
+  FieldValue,
+  type Query,
+  type QueryDocumentSnapshot,
+  type Transaction
+} from 'firebase-admin/firestore';
 
 import type { DeletionRequest } from '@/domain/account';
 import type { Post, Reaction } from '@/domain/challenge';
@@ -21,6 +27,10 @@ const drain = async (query: Query, take: (transaction: Transaction, page: QueryD
 };
 
 const deleteAll = (query: Query) => drain(query, (transaction, page) => page.map(({ ref }) => transaction.delete(ref)));
+
+// The default BulkWriter is throttled to 500 deletes per second, a ramp-up that one account's data does not need.
+const deleteRecursively = (reference: DocumentReference) =>
+  db.recursiveDelete(reference, db.bulkWriter({ throttling: false }));
 
 const blank = (query: Query, field: string) =>
   drain(query, (transaction, page) => page.map(({ ref }) => transaction.update(ref, { [field]: null })));
@@ -62,9 +72,9 @@ export const erasePerson = async ({ id: uid, email }: DeletionRequest) => {
     },
     () => eraseCheers(uid),
     () => eraseReports(uid),
-    () => db.recursiveDelete(store.threads.doc(uid)),
+    () => deleteRecursively(store.threads.doc(uid)),
     () => Promise.all(codePurposes.map((purpose) => codeFor(purpose, email).delete())),
-    () => db.recursiveDelete(store.users.doc(uid)),
+    () => deleteRecursively(store.users.doc(uid)),
     // What a former counselor wrote belongs to the members' threads and stays, without its sender.
     () => blank(db.collectionGroup('messages').where('senderId', '==', uid), 'senderId'),
     () => blank(store.auditLog.where('actor.id', '==', uid), 'actor'),
