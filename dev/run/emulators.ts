@@ -33,11 +33,11 @@ export const withEmulators = async (commands: string[][], { lan = false } = {}) 
   await requireEmulators();
   await run(['npm', 'run', '--silent', 'bundle', '--workspace', 'functions']);
   writeFunctionSettings();
-  startMailCatcher();
+  const mailServer = startMailCatcher();
 
   const line = commands.map((command) => command.map(quoted).join(' ')).join(' && ');
   const options = ['--only', 'auth,firestore,functions', '--project', project.projectId, '--log-verbosity', 'QUIET'];
   await run(['firebase', 'emulators:exec', ...options, ...(lan ? lanConfig() : []), line], {
     FUNCTIONS_DISCOVERY_TIMEOUT: '60'
-  });
+  }).finally(() => mailServer.close());
 };

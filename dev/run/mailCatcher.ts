@@ -26,7 +26,7 @@ export const startMailCatcher = () => {
         done();
       }, done)
   });
-  server.listen(ports.mail, HOST).unref();
+  return server.listen(ports.mail, HOST);
 };
 
 export const mailTo = (address: string) =>

@@ -1,4 +1,8 @@
-import { runPlaywright } from './playwright';
+import { withEmulators } from './emulators';
 import { script } from './shell';
+import { exportWebApp } from './webExport';
 
-script(() => runPlaywright(process.argv.slice(2)));
+script(async () => {
+  await exportWebApp();
+  await withEmulators([['playwright', 'test', ...process.argv.slice(2)]]);
+});
