@@ -20,7 +20,11 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: colors.page,
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: appId },
+  ios: {
+    bundleIdentifier: appId,
+    // Requires TLS for every host outside the local network, where a debug build loads its bundle.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } }
+  },
   android: {
     package: appId,
     // A restored backup could not be read anyway: its key never leaves the phone that made it.
