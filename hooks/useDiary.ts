@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -30,7 +30,6 @@ export const useDiaryDraft = (id: string) => useNote<DiaryDraft>(DIARY_DRAFTS + 
 
 export const useEntrySearch = (query: string, mood: Mood | null) => {
   const entries = useEntries();
-  const deferredQuery = useDeferredValue(query);
 
   useEffect(() => {
     // Runs after the screen has rendered and before the first keystroke.
@@ -38,7 +37,7 @@ export const useEntrySearch = (query: string, mood: Mood | null) => {
     return () => clearTimeout(timer);
   }, [entries]);
 
-  return useMemo(() => searchEntries(entries, deferredQuery, mood), [entries, deferredQuery, mood]);
+  return useMemo(() => searchEntries(entries, query, mood), [entries, query, mood]);
 };
 
 /** One tap saves today's mood. Tapping another corrects that entry, unless words were added to it. */
