@@ -16,8 +16,11 @@ const QUIET = {
 export const run = ([program = '', ...args]: string[], env: Record<string, string> = {}) =>
   new Promise<void>((resolve, reject) => {
     const child = spawn(program, args, { cwd: ROOT, stdio: 'inherit', env: { ...process.env, ...QUIET, ...env } });
-    // Ctrl-C reaches the child by itself. This process only stays until the child has cleaned up.
-    process.on('SIGINT', () => {}).on('SIGTERM', () => child.kill());
+    // The terminal sends SIGINT to the child too, so this process ignores it and waits for the child to exit.
+    const ignoreSignal = () => {};
+    const killChild = () => child.kill();
+    process.on('SIGINT', ignoreSignal).on('SIGTERM', killChild);
+    child.on('close', () => process.off('SIGINT', ignoreSignal).off('SIGTERM', killChild));
     child.on('error', reject);
     child.on('exit', (code) => (code === 0 ? resolve() : reject(new Error(`${program} did not finish cleanly.`))));
   });
