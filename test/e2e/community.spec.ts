@@ -136,3 +136,12 @@ test('the cached feed is shown offline with a label', async ({ createDevice }) =
   await device.expectText(POST_TEXT);
   await device.expectText(/^Offline/);
 });
+
+test('the category filter shows only matching posts', async ({ createDevice }) => {
+  const { author } = await createPost();
+  await makePost(author, 'A nap after lunch.', { category: 'rest' });
+  const device = await createDevice(await createResident());
+  await device.openScreen('Challenge');
+  await device.selectRadio('Rest');
+  await expect(device.page.getByRole('article')).toHaveText([/A nap after lunch/]);
+});

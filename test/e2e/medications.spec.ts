@@ -5,6 +5,7 @@ import { MINUTE } from '@/domain/time';
 
 import { test } from '../support/browserTest';
 import { callFunction } from '../support/callables';
+import { waitForStorageKey } from '../support/deviceStorage';
 import { pickDate, pickTime } from '../support/flows';
 import { readServerRecords } from '../support/serverState';
 import { createCase } from '../support/users';
@@ -115,4 +116,42 @@ test('a former member’s medications are read-only', async ({ createDevice }) =
   await device.openScreen('More', 'Medications');
   await device.expectText('Sertraline');
   await expect(device.getButton(/Add a medicine|Mark taken|Undo|^Sertraline/)).toHaveCount(0);
+});
+
+test('an as-needed medicine is logged from its menu', async ({ createDevice }) => {
+  const { member } = await createCase();
+  await makeMedicines(member, 2, [{ name: 'Sertraline', asNeeded: true }]);
+  const device = await createDevice(member);
+  await device.openScreen('More', 'Medications', 'Sertraline', 'I took one just now');
+  await device.expectText('Taken');
+});
+
+test('stopping a medicine cancels its reminder and keeps its history', async ({ createDevice }) => {
+  const { member } = await createCase();
+  await makeMedicines(member, 3, [{ name: 'Sertraline' }]);
+  const device = await createDevice(member, { notificationPermission: 'granted' });
+  await expect.poll(() => device.getScheduledNotifications()).toHaveLength(1);
+  await device.openScreen('More', 'Medications', 'Sertraline', 'Stop this medicine', 'Stop this medicine');
+  await expect.poll(() => device.getScheduledNotifications()).toEqual([]);
+  await device.tapButtons('Dose history');
+  await device.expectText(/^([1-9]) of \1 doses taken$/);
+});
+
+test('deleting a medicine deletes its dose logs', async ({ createDevice }) => {
+  const { member } = await createCase();
+  await makeMedicines(member, 3, [{ name: 'Sertraline' }]);
+  const device = await createDevice(member);
+  await waitForStorageKey(device, 'note/restored');
+  await device.openScreen('More', 'Medications', 'Sertraline', 'Delete', 'Delete');
+  await device.expectText('No medicines yet');
+  await expect.poll(() => readServerRecords(member, 'doseLogs')).toEqual([]);
+});
+
+test('a test reminder fires after five seconds', async ({ createDevice }) => {
+  const { member } = await createCase();
+  const device = await createDevice(member, { startTime: START_TIME, notificationPermission: 'granted' });
+  await device.openScreen('More', 'Reminders', 'Send a test reminder');
+  await device.expectText('On its way.');
+  await device.context.clock.fastForward(5000);
+  await device.expectText(/This is how a reminder will look/);
 });

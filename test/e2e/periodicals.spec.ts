@@ -74,3 +74,14 @@ test('an external image in the body is replaced by its alt text', async ({ creat
   await device.expectText('External');
   await expect(device.page.locator('img')).toHaveCount(0);
 });
+
+test('unpublishing removes an issue from a resident’s open list', async ({ createDevice }) => {
+  await makeIssue({ title: 'Winter light', issueDate: '2027-01-01', body: 'Text' });
+  const readerDevice = await createDevice(await createResident());
+  await readerDevice.openScreen('More', 'Periodicals');
+  await readerDevice.expectText('Winter light');
+
+  const staffDevice = await createDevice(await createCounselor());
+  await staffDevice.openScreen('Staff', 'Periodical editor', 'Winter light', 'Unpublish');
+  await readerDevice.expectText('No issues yet');
+});
