@@ -5,6 +5,9 @@ import type { Device } from './Device';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
+// A toast that fades out during an audit would be measured at partial opacity.
+const TOAST_TEXT = /^(One moment…|The PIN is set\.)$/;
+
 // `default` is last, so that the test continues at the default size.
 const DISPLAY_MODES = {
   small: { width: 320, height: 568, fontSize: '100%' },
@@ -34,6 +37,7 @@ const findAxeViolations = async ({ page }: Device) => {
 export const auditScreen = async (device: Device, screenName: string) => {
   const { page } = device;
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  await device.expectNoText(TOAST_TEXT);
   await page.waitForFunction(() => document.getAnimations().every(({ playState }) => playState !== 'running'));
   // react-native-web assigns a modal its role only after the opening animation has ended.
   await expect(page.locator('[aria-modal=true]:not([role=dialog])')).toHaveCount(0);
