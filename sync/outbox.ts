@@ -1,9 +1,9 @@
 import type { MessageServer } from '@/api/chat';
 import type { OutgoingMessage } from '@/domain/chat';
 import { reasonOf } from '@/domain/failure';
-import { newId } from '@/domain/records';
+import { newId, type StoredRecord } from '@/domain/records';
 import type { RecordStore } from '@/stores/records';
-import { inState, savedOn } from '@/stores/recordViews';
+import { savedOn } from '@/stores/recordViews';
 import { sortedBy } from '@/utils/lists';
 
 import { answered, markAs } from './push';
@@ -39,7 +39,15 @@ export const createSender = ({ records, messages, isReady }: SenderDependencies)
   // Firestore resends an unacknowledged write by itself, so a retry awaits the existing promise.
   const inFlightById = new Map<string, Promise<void>>();
 
+  // Shown as `failed`, but not rejected by the server, so they keep their position in the queue.
+  const timedOutIds = new Set<string>();
+
+  const isSendable = ({ id, state }: StoredRecord) =>
+    state === 'waiting' || (timedOutIds.has(id) && !inFlightById.has(id));
+
   const deliverMessage = async (id: string, message: OutgoingMessage) => {
+    // The user may have deleted a timed-out message while it awaited earlier deliveries.
+    if (!records.shelf('outbox').has(id)) return;
     if (!possiblySentIds.has(id) || !(await messages.has(id, message))) {
       possiblySentIds.add(id);
       await messages.send(id, message);
@@ -61,7 +69,8 @@ export const createSender = ({ records, messages, isReady }: SenderDependencies)
   return async () => {
     if (records.shelf('outbox').size === 0) return;
     await loadWholeOutbox(records);
-    for (const record of sortedBy(inState(records.shelf('outbox'), 'waiting'), ({ content }) => content?.turn ?? 0)) {
+    const sendableRecords = [...records.shelf('outbox').values()].filter(isSendable);
+    for (const record of sortedBy(sendableRecords, ({ content }) => content?.turn ?? 0)) {
       if (!record.content || !isReady()) return;
       try {
         await answered(getOrStartDelivery(record.id, record.content));
@@ -69,6 +78,8 @@ export const createSender = ({ records, messages, isReady }: SenderDependencies)
         const isTimeout = inFlightById.has(record.id) && isReady();
         const isRejected = !['unreachable', 'storageWrite'].includes(reasonOf(error));
         if (!isTimeout && !isRejected) throw error;
+        if (isTimeout) timedOutIds.add(record.id);
+        else timedOutIds.delete(record.id);
         await markAs(records, 'outbox', record, 'failed');
       }
     }
