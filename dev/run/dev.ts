@@ -1,5 +1,5 @@
 import { ports } from '../project';
-import { withEmulators } from './emulators';
+import { runWithEmulators } from './emulators';
 import { script } from './shell';
 
 const lan = process.argv.includes('--lan');
@@ -17,4 +17,4 @@ const serveApp = [
   lan ? '--lan' : '--localhost'
 ];
 
-script(() => withEmulators([['tsx', 'dev/sample/seed.ts'], serveApp], { lan }));
+script(() => runWithEmulators([['tsx', 'dev/sample/seed.ts'], serveApp], { lan }));

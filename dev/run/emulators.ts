@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { HOST, ports, project } from '../project';
 import { startMailCatcher } from './mailCatcher';
 import { requireEmulatorTools, requireFreePort } from './requirements';
-import { ROOT, run } from './shell';
+import { ROOT, runCommand } from './shell';
 
 const quoted = (word: string) => `'${word.replaceAll("'", `'\\''`)}'`;
 
@@ -29,15 +29,15 @@ export const requireEmulators = async () => {
 };
 
 /** Starts the emulators and the mail catcher, runs the commands in turn, and stops everything. */
-export const withEmulators = async (commands: string[][], { lan = false } = {}) => {
+export const runWithEmulators = async (commands: string[][], { lan = false } = {}) => {
   await requireEmulators();
-  await run(['npm', 'run', '--silent', 'bundle', '--workspace', 'functions']);
+  await runCommand(['npm', 'run', '--silent', 'bundle', '--workspace', 'functions']);
   writeFunctionSettings();
   const mailServer = startMailCatcher();
 
   const line = commands.map((command) => command.map(quoted).join(' ')).join(' && ');
   const options = ['--only', 'auth,firestore,functions', '--project', project.projectId, '--log-verbosity', 'QUIET'];
-  await run(['firebase', 'emulators:exec', ...options, ...(lan ? lanConfig() : []), line], {
+  await runCommand(['firebase', 'emulators:exec', ...options, ...(lan ? lanConfig() : []), line], {
     FUNCTIONS_DISCOVERY_TIMEOUT: '60'
   }).finally(() => mailServer.close());
 };

@@ -13,7 +13,7 @@ const QUIET = {
 };
 
 /** Runs a program from the project's root, and rejects if it fails. */
-export const run = ([program = '', ...args]: string[], env: Record<string, string> = {}) =>
+export const runCommand = ([program = '', ...args]: string[], env: Record<string, string> = {}) =>
   new Promise<void>((resolve, reject) => {
     const child = spawn(program, args, { cwd: ROOT, stdio: 'inherit', env: { ...process.env, ...QUIET, ...env } });
     // The terminal sends SIGINT to the child too, so this process ignores it and waits for the child to exit.

@@ -1,8 +1,8 @@
-import { withEmulators } from './emulators';
+import { runWithEmulators } from './emulators';
 import { script } from './shell';
 import { exportWebApp } from './webExport';
 
 script(async () => {
   await exportWebApp();
-  await withEmulators([['playwright', 'test', ...process.argv.slice(2)]]);
+  await runWithEmulators([['playwright', 'test', ...process.argv.slice(2)]]);
 });

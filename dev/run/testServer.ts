@@ -1,6 +1,6 @@
-import { withEmulators } from './emulators';
+import { runWithEmulators } from './emulators';
 import { script } from './shell';
 
 script(() =>
-  withEmulators([['jest', '--config', 'test/jest.server.config.js', '--runInBand', ...process.argv.slice(2)]])
+  runWithEmulators([['jest', '--config', 'test/jest.server.config.js', '--runInBand', ...process.argv.slice(2)]])
 );
