@@ -1,7 +1,3 @@
-// Functions that a test runs in-process read the same parameters as the Functions emulator.
-process.loadEnvFile('functions/.env.local');
-process.loadEnvFile('functions/.secret.local');
-
 module.exports = {
   rootDir: '..',
   testMatch: ['<rootDir>/test/{rules,functions}/**/*.test.ts'],
