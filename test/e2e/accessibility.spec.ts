@@ -135,3 +135,21 @@ test('accessibility: offline screens', async ({ createDevice }) => {
   await device.launchApp();
   await auditScreens(device, 'offline', { ...STAFF_SCREEN_PATHS, ...REMOTE_SCREEN_PATHS });
 });
+
+test('accessibility: signing in again after the Auth session is lost', async ({ createDevice }) => {
+  const device = await createDevice(await createResident());
+  await device.page.addInitScript(() => {
+    for (const key of Object.keys(localStorage)) if (key.startsWith('firebase:authUser')) localStorage.removeItem(key);
+  });
+  await device.launchApp();
+  await device.expectText('Sign in again');
+  await auditScreens(device, 'sessionLost', { home: ['Home'], reconnect: ['Home', 'Sign in again'] });
+});
+
+test('accessibility: a storage failure at launch', async ({ createDevice }) => {
+  const device = await createDevice();
+  await device.page.evaluate(() => localStorage.setItem('keyStore/owner', 'invalid JSON'));
+  await device.launchApp();
+  await device.expectText('Ondol ran into a problem');
+  await auditScreen(device, 'failed-storage');
+});
